@@ -1,0 +1,3 @@
+export { findPlace, listPlaces, listProvinces, type Place } from "./catalog";
+export { searchPlaces } from "./search";
+export { normalizeSearchText } from "./turkishText";
