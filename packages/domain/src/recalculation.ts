@@ -1,0 +1,53 @@
+import { dequal } from "dequal/lite";
+
+import {
+  createCalculation,
+  reviseCalculation,
+  type Calculation,
+  type CalculationRequest,
+} from "./calculation";
+import { createRouteSnapshot } from "./route-options";
+
+export type RecalculationRequest = Omit<CalculationRequest, "from" | "to" | "options">;
+
+/**
+ * Prices the trip of `original` with the vehicle and road data in `request`.
+ *
+ * @returns The new calculation, or null if no input or figure changed.
+ */
+export function recalculateTrip(
+  original: Calculation,
+  request: RecalculationRequest,
+): Calculation | null {
+  const { from, to, options } = original;
+  const { tollClass } = request.vehicle;
+
+  const overrides = { ...original.overrides };
+  const isTollOverrideValid =
+    request.meta.tollTableVersion === original.tariff.version &&
+    tollClass === original.vehicle.tollClass;
+  if (!isTollOverrideValid) delete overrides.tollKurus;
+
+  const updated = reviseCalculation(createCalculation({ ...request, from, to, options }), {
+    route: createRouteSnapshot(request.routes, original.route.option, tollClass),
+    personCount: original.personCount,
+    overrides,
+  });
+  return dequal(selectPricingFields(updated), selectPricingFields(original)) ? null : updated;
+}
+
+/** Omits labels and dates: a renamed vehicle is not a change of price. */
+function selectPricingFields({ vehicle, route, overrides, cost }: Calculation): object {
+  const { fuelType, consumptionL100, fuelPriceKurus, tollClass } = vehicle;
+  const { distanceKm, tolls } = route;
+  return {
+    fuelType,
+    consumptionL100,
+    fuelPriceKurus,
+    tollClass,
+    distanceKm,
+    tolls,
+    overrides,
+    cost,
+  };
+}
