@@ -1,9 +1,9 @@
 import { z } from "zod/v3";
 
 import { calculateCost, tripCostSchema } from "./cost";
-import { createNumberSchema, NUMBER_RULES } from "./number-rules";
+import { createNumberSchema, NUMBER_RULES } from "./numberRules";
 import type { DatasetMeta, RouteSet } from "./route";
-import { createRouteSnapshot, getCanonicalOption, routeSnapshotSchema } from "./route-options";
+import { createRouteSnapshot, getCanonicalOption, routeSnapshotSchema } from "./routeOptions";
 import { createTariffSnapshot, tariffSnapshotSchema } from "./tariff";
 import { routeOverridesSchema, tripOptionsSchema } from "./trip";
 import { createVehicleSnapshot, vehicleSnapshotSchema } from "./vehicle";

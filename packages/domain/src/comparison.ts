@@ -1,8 +1,8 @@
 import { divideHalfUp, toHundredths } from "./arithmetic";
 import { calculateCost, getPrimaryCost, type TripCost } from "./cost";
-import { NUMBER_RULES } from "./number-rules";
+import { NUMBER_RULES } from "./numberRules";
 import type { RouteOption, RouteSet, TollClass } from "./route";
-import { createRouteSnapshot } from "./route-options";
+import { createRouteSnapshot } from "./routeOptions";
 import type { DefaultPrices } from "./settings";
 import type { RouteOverrides, TripOptions } from "./trip";
 import type { FuelType, VehicleSnapshot } from "./vehicle";

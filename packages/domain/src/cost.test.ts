@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { buildCalculation } from "../test-support/builders";
 import { calculationSchema, reviseCalculation } from "./calculation";
 import { calculatePerPersonKurus } from "./cost";
-import { sumTolls } from "./route-options";
+import { sumTolls } from "./routeOptions";
 
 describe("calculateCost", () => {
   it("prices 450 km of diesel at 6 L/100 km and 40 TL", () => {

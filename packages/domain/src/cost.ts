@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { divideHalfUp, toHundredths } from "./arithmetic";
-import { sumTolls, type RouteSnapshot } from "./route-options";
+import { sumTolls, type RouteSnapshot } from "./routeOptions";
 import { countLegs, type RouteOverrides, type TripOptions } from "./trip";
 import type { FuelType, VehicleSnapshot } from "./vehicle";
 

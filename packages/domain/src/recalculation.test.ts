@@ -9,7 +9,7 @@ import {
 } from "../test-support/builders";
 import { reviseCalculation } from "./calculation";
 import { recalculateTrip } from "./recalculation";
-import { createRouteSnapshot } from "./route-options";
+import { createRouteSnapshot } from "./routeOptions";
 
 const routes = buildRoutes(buildLeg(450), { noTolls: buildLeg(500) });
 const original = buildCalculation({ routes });

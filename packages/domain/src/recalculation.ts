@@ -6,7 +6,7 @@ import {
   type Calculation,
   type CalculationRequest,
 } from "./calculation";
-import { createRouteSnapshot } from "./route-options";
+import { createRouteSnapshot } from "./routeOptions";
 
 export type RecalculationRequest = Omit<CalculationRequest, "from" | "to" | "options">;
 

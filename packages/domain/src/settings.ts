@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { createNumberSchema, NUMBER_RULES } from "./number-rules";
+import { createNumberSchema, NUMBER_RULES } from "./numberRules";
 import { fuelPriceSchema } from "./vehicle";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;

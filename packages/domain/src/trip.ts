@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { createKurusSchema, createNumberSchema, NUMBER_RULES } from "./number-rules";
+import { createKurusSchema, createNumberSchema, NUMBER_RULES } from "./numberRules";
 
 export const tripOptionsSchema = z.object({
   /** The toggle's own value. A commute is a round trip regardless; see `countLegs`. */

@@ -1,11 +1,6 @@
 import { z } from "zod/v3";
 
-import {
-  createKurusSchema,
-  createNumberSchema,
-  MIN_MODEL_YEAR,
-  NUMBER_RULES,
-} from "./number-rules";
+import { createKurusSchema, createNumberSchema, MIN_MODEL_YEAR, NUMBER_RULES } from "./numberRules";
 import { TOLL_CLASSES, type TollClass } from "./route";
 
 export const FUEL_TYPES = ["petrol", "diesel", "lpg"] as const;

@@ -2,9 +2,9 @@ import * as fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { toHundredths } from "./arithmetic";
-import { formatAmount, formatDecimal } from "./number-format";
-import { parseNumber } from "./number-parsing";
-import { getModelYearRule, NUMBER_RULES } from "./number-rules";
+import { formatAmount, formatDecimal } from "./numberFormat";
+import { parseNumber } from "./numberParsing";
+import { getModelYearRule, NUMBER_RULES } from "./numberRules";
 
 describe("parseNumber", () => {
   it.each([

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 
 import { buildCalculation, buildLeg, buildRoutes } from "../test-support/builders";
-import { createRouteSnapshot, listDistinctOptions } from "./route-options";
+import { createRouteSnapshot, listDistinctOptions } from "./routeOptions";
 
 const motorway = buildLeg(450, [100]);
 const stateRoad = buildLeg(470, [20]);

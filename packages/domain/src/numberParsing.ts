@@ -1,4 +1,4 @@
-import type { NumberRule } from "./number-rules";
+import type { NumberRule } from "./numberRules";
 
 export type NumberError =
   | "empty"

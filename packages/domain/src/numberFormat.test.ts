@@ -6,7 +6,7 @@ import {
   formatDistance,
   formatLitres,
   formatMoney,
-} from "./number-format";
+} from "./numberFormat";
 
 it.each([
   ["0,00 TL", formatMoney, 0],
