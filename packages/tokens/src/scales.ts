@@ -26,7 +26,7 @@ interface TextVariantStyle {
 const { regular, semibold, bold } = FONT_FAMILIES;
 
 export const TEXT_VARIANTS = {
-  figure: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -0.5, maxScale: 1.2 },
+  figure: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -0.5, maxScale: 1 },
   brand: { fontFamily: bold, fontSize: 24, lineHeight: 30, maxScale: 1.5 },
   headline: { fontFamily: semibold, fontSize: 18, lineHeight: 24, maxScale: 1.6 },
   button: { fontFamily: semibold, fontSize: 16, lineHeight: 22, maxScale: 1.8 },
