@@ -1,0 +1,1 @@
+export { ComparePlaceScreen as default } from "@/features/compare/ComparePlaceScreen";

@@ -1,0 +1,1 @@
+export { TripPlaceScreen as default } from "@/features/trip/TripPlaceScreen";

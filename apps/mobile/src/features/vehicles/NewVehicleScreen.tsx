@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import { VehicleForm } from "./form/VehicleForm";
+
+export function NewVehicleScreen(): ReactNode {
+  return <VehicleForm />;
+}
