@@ -8,10 +8,10 @@ export type Fare = readonly number[];
 export type Operator = "state" | "private";
 
 /**
- * Long trips follow `motorway` and `main` roads. They avoid `local` roads and `mountain` roads,
- * which are state roads that through traffic does not use.
+ * Long trips follow `motorway` and `main` roads. They avoid `local` roads and, less strongly,
+ * `minor` roads, such as mountain passes that carry little through traffic.
  */
-export type RoadCategory = "motorway" | "main" | "mountain" | "local";
+export type RoadCategory = "motorway" | "main" | "minor" | "local";
 
 /** The stretch from the previous stop of a road to `to`. Driven in both directions. */
 export interface RoadLink {

@@ -1,13 +1,13 @@
 import { isGate } from "../dataset/lookup";
 import type { RoadDataset } from "../dataset/types";
-import { getSearchCost, type SearchCost } from "./costModel";
+import { getDrivingCost, type DrivingCost } from "./costModel";
 import type { Edge } from "./shortestPaths";
 import { listSteps, type Step } from "./steps";
 import { listTickets } from "./tickets";
 import { createTicketToll, findStepToll, type Toll } from "./tolls";
 
 /** One step of a road that needs no ticket, or one whole ticket. */
-export interface RoadEdge extends Edge, SearchCost {
+export interface RoadEdge extends Edge, DrivingCost {
   steps: readonly Step[];
   toll: Toll | undefined;
 }
@@ -74,8 +74,8 @@ export function buildGraph(dataset: RoadDataset): RoadGraph {
   const edgesByNode = positionsByNode.map((): RoadEdge[] => []);
   const graph = { nodesByStop, positionsByNode, edgesByNode };
   function addEdge(from: number, to: number, steps: readonly Step[], toll?: Toll): void {
-    const { baseCost, throughCost } = getSearchCost(steps, toll);
-    edgesByNode[from]?.push({ from, to, baseCost, throughCost, steps, toll });
+    const { baseCost, throughPenalty } = getDrivingCost(steps);
+    edgesByNode[from]?.push({ from, to, baseCost, throughPenalty, steps, toll });
   }
 
   const roads = Object.values(dataset.roads).flat();

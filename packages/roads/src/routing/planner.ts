@@ -46,16 +46,17 @@ export function createPlanner(dataset: RoadDataset): RoutePlanner {
   function planRoutes(from: PlaceRecord, to: PlaceRecord, tollClass: TollClass): RouteSet {
     const crossings =
       from.continent === to.continent ? [] : selectCrossings(straitCrossings, tollClass);
-    const paths = findOptionPaths(createPathFinder(graph, from.id, to.id), tollClass, crossings);
+    const findPath = createPathFinder(graph, from.id, to.id, tollClass);
+    const paths = findOptionPaths(findPath, tollClass, crossings);
 
-    function createLeg(path: Path, cheaperPath: Path): RouteLeg {
+    function createLeg(path: Path, otherPath: Path): RouteLeg {
       const roundedKm = Math.round(sumKm(listPathSteps(path)));
       return {
         fromCityId: from.id,
         toCityId: to.id,
         distanceKm: Math.max(1, roundedKm),
         sharesCentre: roundedKm === 0,
-        via: describeVia(path, cheaperPath),
+        via: describeVia(path, otherPath),
         tollSections: listSections(path),
       };
     }
@@ -64,7 +65,7 @@ export function createPlanner(dataset: RoadDataset): RoutePlanner {
       suggested: chooseSuggestedOption(paths),
       fastest: createLeg(paths.fastest, paths.stateTolls),
       stateTolls: createLeg(paths.stateTolls, paths.noTolls),
-      noTolls: createLeg(paths.noTolls, paths.noTolls),
+      noTolls: createLeg(paths.noTolls, paths.stateTolls),
     };
   }
 
