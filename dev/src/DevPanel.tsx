@@ -87,7 +87,12 @@ export function DevPanel(): ReactNode {
 }
 
 const useStyles = defineStyles((palette) => ({
-  anchor: { position: "absolute", right: SPACING.xs },
+  anchor: {
+    position: "absolute",
+    right: SPACING.xs,
+    borderRadius: RADII.pill,
+    backgroundColor: palette.screen,
+  },
   options: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
   option: {
     paddingHorizontal: SPACING.md,

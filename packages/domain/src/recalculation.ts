@@ -13,7 +13,7 @@ export type RecalculationRequest = Omit<CalculationRequest, "from" | "to" | "opt
 /**
  * Prices the trip of `original` with the vehicle and road data in `request`.
  *
- * @returns The new calculation, or null if no input or figure changed.
+ * @returns The new calculation, or null if no figure changed.
  */
 export function recalculateTrip(
   original: Calculation,
@@ -33,21 +33,5 @@ export function recalculateTrip(
     personCount: original.personCount,
     overrides,
   });
-  return dequal(selectPricingFields(updated), selectPricingFields(original)) ? null : updated;
-}
-
-/** Omits labels and dates: a renamed vehicle is not a change of price. */
-function selectPricingFields({ vehicle, route, overrides, cost }: Calculation): object {
-  const { fuelType, consumptionL100, fuelPriceKurus, tollClass } = vehicle;
-  const { distanceKm, tolls } = route;
-  return {
-    fuelType,
-    consumptionL100,
-    fuelPriceKurus,
-    tollClass,
-    distanceKm,
-    tolls,
-    overrides,
-    cost,
-  };
+  return dequal(updated.cost, original.cost) ? null : updated;
 }

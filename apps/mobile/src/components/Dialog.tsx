@@ -95,6 +95,8 @@ const useStyles = defineStyles((palette) => ({
     width: "100%",
     maxWidth: MAX_CONTENT_WIDTH - 2 * SPACING.xxl,
     overflow: "hidden",
+    borderWidth: 1,
+    borderColor: palette.line,
     borderRadius: RADII.panel,
     backgroundColor: palette.card,
   },

@@ -4,13 +4,11 @@ import { calculationSchema } from "@yolluk/domain";
 import { z } from "zod/v3";
 import { create } from "zustand";
 
-import { HISTORY_KEY_PREFIX } from "../storage/keys";
+import { HISTORY_KEY_PREFIX, HISTORY_PAGE_SIZE } from "../storage/keys";
 import { readRecords, readText, writeRecords } from "../storage/recordStorage";
 
-export const PAGE_SIZE = 25;
-
 const historyEntrySchema = calculationSchema.extend({
-  /** Insertion order. An entry belongs to page `floor(sequence / PAGE_SIZE)`. */
+  /** Insertion order. An entry belongs to page `floor(sequence / HISTORY_PAGE_SIZE)`. */
   sequence: z.number().int().nonnegative(),
 });
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
@@ -60,11 +58,11 @@ export async function loadHistory(storedKeys: readonly string[]): Promise<void> 
   await loadPage(newestIndex);
   const newestEntry = getPages()[0]?.entries?.[0];
   // A page with no readable entry may have a newer format version, so new entries skip it.
-  nextSequence = newestEntry ? newestEntry.sequence + 1 : (newestIndex + 1) * PAGE_SIZE;
+  nextSequence = newestEntry ? newestEntry.sequence + 1 : (newestIndex + 1) * HISTORY_PAGE_SIZE;
 }
 
 export function getPageIndex(entry: Pick<HistoryEntry, "sequence">): number {
-  return Math.floor(entry.sequence / PAGE_SIZE);
+  return Math.floor(entry.sequence / HISTORY_PAGE_SIZE);
 }
 
 /** Reads a page at most once: after that, memory is ahead of storage. */

@@ -8,12 +8,13 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Notice, SCREEN_CONTENT_STYLE, Spinner, StatusMessage, ThemedText } from "@/components";
 import { useEntitlement } from "@/data/entitlement";
 import { listEntries, loadEntries, type HistoryFilter } from "@/data/history/listing";
-import { PAGE_SIZE, useHistory } from "@/data/history/pages";
+import { useHistory } from "@/data/history/pages";
 import { useRequest } from "@/data/useRequest";
 import { useScreenAction } from "@/navigation/useScreenAction";
 
 import { HistoryRow } from "./HistoryRow";
 
+const LOAD_BATCH_SIZE = 25;
 /** Lets the last row scroll clear of the Undo toast. */
 const BOTTOM_PADDING = 88;
 
@@ -22,7 +23,7 @@ export function HistoryList({ filter }: { filter: HistoryFilter }): ReactNode {
   const runAction = useScreenAction();
   const { isPro } = useEntitlement();
   const { entries, nextPage } = listEntries(useHistory().pages, filter);
-  const [targetCount, setTargetCount] = useState(PAGE_SIZE);
+  const [targetCount, setTargetCount] = useState(LOAD_BATCH_SIZE);
   const { status, retry } = useRequest(
     useCallback(() => loadEntries(filter, targetCount), [filter, targetCount]),
   );
@@ -70,7 +71,7 @@ export function HistoryList({ filter }: { filter: HistoryFilter }): ReactNode {
         initialNumToRender={7}
         maxToRenderPerBatch={5}
         windowSize={7}
-        onEndReached={() => setTargetCount(Math.max(targetCount, entries.length) + PAGE_SIZE)}
+        onEndReached={() => setTargetCount(Math.max(targetCount, entries.length) + LOAD_BATCH_SIZE)}
         ListFooterComponent={footer}
         contentContainerStyle={[SCREEN_CONTENT_STYLE, { paddingBottom: BOTTOM_PADDING }]}
       />

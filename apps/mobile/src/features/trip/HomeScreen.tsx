@@ -2,9 +2,9 @@ import { SPACING } from "@yolluk/tokens";
 import { router } from "expo-router";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View, type TextInput } from "react-native";
+import { Keyboard, useWindowDimensions, View, type TextInput } from "react-native";
 
-import { Button, Screen, ScreenBody, ThemedText } from "@/components";
+import { Button, Screen, ScreenBody, ScreenFooter, ThemedText } from "@/components";
 import { calculateTrip } from "@/data/currentResult";
 import { getRoutePlanner } from "@/data/routePlanner";
 import { updateTripDraft, useDraftOptions, useTripDraft } from "@/data/tripDraft";
@@ -22,6 +22,9 @@ import { useDaysInput } from "./useDaysInput";
 /** Long enough for Home to paint, and shorter than a user takes to tap Calculate. */
 const ROAD_DATA_DELAY_MS = 100;
 
+/** Below this window height, Calculate would start outside the viewport. */
+const MIN_UNPINNED_HEIGHT = 780;
+
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const runAction = useScreenAction();
@@ -31,6 +34,8 @@ export function HomeScreen(): ReactNode {
   const options = useDraftOptions();
   const daysInput = useDaysInput(options, updateTripDraft);
   const daysInputRef = useRef<TextInput>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const isCalculatePinned = height / fontScale < MIN_UNPINNED_HEIGHT;
 
   useEffect(() => {
     const timer = setTimeout(getRoutePlanner, ROAD_DATA_DELAY_MS);
@@ -49,6 +54,15 @@ export function HomeScreen(): ReactNode {
       router.push({ pathname: "/result", params: { id } });
     });
   }
+
+  const calculateButton = (
+    <Button
+      testID="home-calculate"
+      label={t("home.calculate")}
+      isDisabled={!places || !vehicle}
+      onPress={openResult}
+    />
+  );
 
   return (
     <Screen testID="home-screen">
@@ -76,14 +90,10 @@ export function HomeScreen(): ReactNode {
           daysInputRef={daysInputRef}
           onChange={updateTripDraft}
         />
-        <Button
-          testID="home-calculate"
-          label={t("home.calculate")}
-          isDisabled={!places || !vehicle}
-          onPress={openResult}
-        />
+        {!isCalculatePinned && calculateButton}
         <HomeShortcuts />
       </ScreenBody>
+      {isCalculatePinned && <ScreenFooter>{calculateButton}</ScreenFooter>}
       <AdBanner />
     </Screen>
   );

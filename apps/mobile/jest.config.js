@@ -1,0 +1,18 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    setupFilesAfterEnv: ["<rootDir>/test-support/setup.js"],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@test/(.*)$": "<rootDir>/test-support/$1",
+    },
+    // These two dependencies are published as ES modules only.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", "(?!(flatqueue|p-timeout|"),
+    ),
+  })),
+};
