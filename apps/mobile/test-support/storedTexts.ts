@@ -1,4 +1,5 @@
 // Builds storage contents. The screen tests, the browser tests and the benchmark share it.
+import type { Calculation, Vehicle } from "@yolluk/domain";
 import { buildCalculation, buildVehicle } from "@yolluk/domain/test-support";
 
 import {
@@ -28,21 +29,32 @@ export const RENEWED = { ...EXPIRED, expiresAt: "2999-01-01T00:00:00.000Z" };
 export const TRIP = { fromId: "istanbul", toId: "ankara" };
 
 /** Oldest first, with ids `entry-0`, `entry-1` and so on. */
-export function buildHistory(entryCount, isFavourite = (_index) => false) {
+export function buildHistory(
+  entryCount: number,
+  isFavourite = (_index: number) => false,
+): Calculation[] {
   return Array.from({ length: entryCount }, (_, index) =>
     buildCalculation({ id: `entry-${index}`, favourite: isFavourite(index) }),
   );
 }
 
 /** With ids `vehicle-1`, `vehicle-2` and so on. */
-export function buildVehicles(vehicleCount) {
+export function buildVehicles(vehicleCount: number): Vehicle[] {
   return Array.from({ length: vehicleCount }, (_, index) =>
     buildVehicle({ id: `vehicle-${index + 1}`, name: `Car ${index + 1}` }),
   );
 }
 
-function listFieldRecords(fields = {}) {
+function listFieldRecords(fields: object = {}): object[] {
   return Object.entries(fields).map(([name, value]) => ({ [name]: value }));
+}
+
+interface StoredData {
+  settings?: object;
+  trip?: object;
+  vehicles?: Vehicle[];
+  entitlement?: object;
+  history?: Calculation[];
 }
 
 export function buildStoredTexts({
@@ -51,8 +63,8 @@ export function buildStoredTexts({
   vehicles = [],
   entitlement,
   history = [],
-} = {}) {
-  const recordsByKey = {
+}: StoredData = {}): Record<string, string> {
+  const recordsByKey: Record<string, object[]> = {
     [SETTINGS_KEY]: listFieldRecords(settings),
     [TRIP_KEY]: listFieldRecords(trip),
     [VEHICLES_KEY]: vehicles,

@@ -1,4 +1,11 @@
-import { createCalculation } from "../src";
+import {
+  createCalculation,
+  type Calculation,
+  type RouteLeg,
+  type RouteSet,
+  type TripOptions,
+  type Vehicle,
+} from "../src";
 
 export const META = {
   tollTableVersion: "2026-10",
@@ -6,7 +13,7 @@ export const META = {
   lastCheckedOn: "2026-11-11",
 };
 
-export function buildVehicle(fields = {}) {
+export function buildVehicle(fields: Partial<Vehicle> = {}): Vehicle {
   return {
     id: "vehicle-1",
     name: "Egea",
@@ -23,12 +30,12 @@ export function buildVehicle(fields = {}) {
   };
 }
 
-export function buildOptions(fields = {}) {
+export function buildOptions(fields: Partial<TripOptions> = {}): TripOptions {
   return { roundTrip: false, includeTolls: true, commute: false, daysPerMonth: 22, ...fields };
 }
 
 /** Each class 1 fare in `faresTL` becomes a section that costs class n that fare times n. */
-export function buildLeg(distanceKm, faresTL = []) {
+export function buildLeg(distanceKm: number, faresTL: number[] = []): RouteLeg {
   return {
     fromCityId: "istanbul",
     toCityId: "ankara",
@@ -43,19 +50,19 @@ export function buildLeg(distanceKm, faresTL = []) {
   };
 }
 
-export function buildRoutes(fastest, fields = {}) {
+export function buildRoutes(fastest: RouteLeg, fields: Partial<RouteSet> = {}): RouteSet {
   return { suggested: "fastest", fastest, stateTolls: fastest, noTolls: fastest, ...fields };
 }
 
 export function buildCalculation({
   id = "calculation-1",
   distanceKm = 450,
-  faresTL = [],
+  faresTL = [] as number[],
   routes = buildRoutes(buildLeg(distanceKm, faresTL)),
   vehicle = {},
   options = {},
   favourite = false,
-} = {}) {
+} = {}): Calculation {
   const calculation = createCalculation({
     id,
     createdAt: "2027-01-05T09:00:00.000Z",
