@@ -7,4 +7,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// @hookform/resolvers requires the CommonJS build, which would put a second copy in the bundle.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isESMImport = context.isESMImport || moduleName === "react-hook-form";
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
+};
+
 module.exports = config;

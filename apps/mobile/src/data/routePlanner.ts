@@ -1,14 +1,15 @@
 import type { RoutePlanner } from "@yolluk/domain";
 import { createBundledPlanner } from "@yolluk/roads";
+import memoizeOne from "memoize-one";
 
 import { useServices } from "@/services/registry";
 
-let bundledPlanner: RoutePlanner | undefined;
+const getBundledPlanner = memoizeOne((): RoutePlanner => {
+  const { meta, findRoutes } = createBundledPlanner();
+  return { meta, findRoutes: memoizeOne(findRoutes) };
+});
 
-/** The first call loads and indexes the road data. */
+/** The first call indexes the road data. The latest search is cached, so Home can run it early. */
 export function getRoutePlanner(): RoutePlanner {
-  const { routePlanner } = useServices.getState();
-  if (routePlanner) return routePlanner;
-  bundledPlanner ??= createBundledPlanner();
-  return bundledPlanner;
+  return useServices.getState().routePlanner ?? getBundledPlanner();
 }

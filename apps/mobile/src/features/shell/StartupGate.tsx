@@ -1,8 +1,3 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import Ionicons from "@expo/vector-icons/Ionicons";
-import { FONT_FAMILIES } from "@yolluk/tokens";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect, type ReactNode } from "react";
@@ -11,15 +6,9 @@ import { useTranslation } from "react-i18next";
 import { Button, Screen, StatusMessage } from "@/components";
 import { loadAppData } from "@/data/loadAppData";
 import { useRequest } from "@/data/useRequest";
+import { FONT_SOURCES } from "@/theme/fontSources";
 
 import { AppFrame } from "./AppFrame";
-
-const FONT_SOURCES = {
-  [FONT_FAMILIES.regular]: Inter_400Regular,
-  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
-  [FONT_FAMILIES.bold]: Inter_700Bold,
-  ...Ionicons.font,
-};
 
 function ReadErrorScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,12 +1,11 @@
 import { SPACING } from "@yolluk/tokens";
 import { router } from "expo-router";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, useWindowDimensions, View, type TextInput } from "react-native";
 
 import { Button, Screen, ScreenBody, ScreenFooter, ThemedText } from "@/components";
 import { calculateTrip } from "@/data/currentResult";
-import { getRoutePlanner } from "@/data/routePlanner";
 import { updateTripDraft, useDraftOptions, useTripDraft } from "@/data/tripDraft";
 import { useActiveVehicle } from "@/data/vehicles";
 import { findPlacePair } from "@/features/places/placePair";
@@ -18,9 +17,7 @@ import { ActiveVehicleCard } from "./ActiveVehicleCard";
 import { HomeShortcuts } from "./HomeShortcuts";
 import { TripOptionsCard } from "./TripOptionsCard";
 import { useDaysInput } from "./useDaysInput";
-
-/** Long enough for Home to paint, and shorter than a user takes to tap Calculate. */
-const ROAD_DATA_DELAY_MS = 100;
+import { useRoutePrefetch } from "./useRoutePrefetch";
 
 /** Below this window height, Calculate would start outside the viewport. */
 const MIN_UNPINNED_HEIGHT = 780;
@@ -37,10 +34,7 @@ export function HomeScreen(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   const isCalculatePinned = height / fontScale < MIN_UNPINNED_HEIGHT;
 
-  useEffect(() => {
-    const timer = setTimeout(getRoutePlanner, ROAD_DATA_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useRoutePrefetch(places, vehicle?.tollClass);
 
   function openResult(): void {
     if (!places || !vehicle) return;
