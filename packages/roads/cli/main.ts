@@ -14,7 +14,7 @@ async function runCommand(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      class: { type: "string", default: "1" },
+      class: { type: "string" },
       json: { type: "boolean" },
       help: { type: "boolean", short: "h" },
     },
@@ -23,14 +23,14 @@ async function runCommand(): Promise<void> {
   const formatRoutes = values.json ? formatRoutesAsJson : formatRoutesAsText;
 
   function printRoutes(fields: readonly string[]): void {
-    const trip = parseTrip(fields);
+    const trip = parseTrip(fields, values.class);
     console.log(formatRoutes(trip, planner.findRoutes(trip.from.id, trip.to.id, trip.tollClass)));
   }
 
   if (values.help) {
     console.log(USAGE);
   } else if (positionals.length === 2) {
-    printRoutes([...positionals, values.class]);
+    printRoutes(positionals);
   } else if (positionals.length === 0 && values.json) {
     for await (const line of createInterface({ input: process.stdin })) {
       if (line.trim()) printRoutes(line.split(","));

@@ -45,9 +45,9 @@ function parseTollClass(text: string): TollClass {
   return tollClass;
 }
 
-/** Parses `[from, to]` or `[from, to, class]`. The class defaults to 1. */
-export function parseTrip(fields: readonly string[]): Trip {
-  const [from, to, tollClass = "1"] = fields;
+/** Parses `[from, to]` or `[from, to, class]`. */
+export function parseTrip(fields: readonly string[], defaultClass = "1"): Trip {
+  const [from, to, tollClass = defaultClass] = fields;
   if (from === undefined || to === undefined || fields.length > 3) {
     throw new Error(`Expected "from,to,class", got "${fields.join()}"`);
   }

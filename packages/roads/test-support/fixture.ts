@@ -52,9 +52,9 @@ export const FIXTURE_DATASET: RoadDataset = {
   meta: DATASET_META,
   places: PLACE_RECORDS.filter((place) => PLACE_IDS.includes(place.id)),
   stops: {
-    Altunizade: [41.02, 29.05],
-    "anadolu:Çamlıca": [40.99, 29.17],
-    "anadolu:Akıncı": [40.12, 32.61],
+    Altunizade: { lat: 41.02, lon: 29.05 },
+    "anadolu:Çamlıca": { lat: 40.99, lon: 29.17 },
+    "anadolu:Akıncı": { lat: 40.12, lon: 32.61 },
   },
   roads: { "toll-roads": [TOLL_ROAD], "main-roads": FREE_ROADS },
   tariffs: {

@@ -5,6 +5,11 @@ import type { PlaceRecord } from "../places/catalog";
 /** Fare in TL for toll classes 1 to 5. */
 export type Fare = readonly number[];
 
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
 export type Operator = "state" | "private";
 
 /**
@@ -29,7 +34,10 @@ export interface RoadLink {
 }
 
 export interface Road {
+  /** Motorway or state road number. */
   number?: string;
+  /** Replaces `number` in a route's `via` where another toll road has the same number. */
+  viaName?: string;
   category: RoadCategory;
   /** Key in `RoadDataset.tariffs`. Such a road is driven only on a ticket between two gates. */
   tollSystem?: string;
@@ -70,8 +78,8 @@ export interface Bridge extends TariffHeader {
 export interface RoadDataset {
   meta: DatasetMeta;
   places: readonly PlaceRecord[];
-  /** `[latitude, longitude]` of every junction and gate. */
-  stops: Readonly<Record<string, readonly number[]>>;
+  /** Every junction and gate. */
+  stops: Readonly<Record<string, Position>>;
   /** By file name in `data/roads/`, without the extension. */
   roads: Readonly<Record<string, readonly Road[]>>;
   /** By file name in `data/tariffs/`, without the extension. */

@@ -1,10 +1,10 @@
-import { isGate } from "../dataset/lookup";
-import type { RoadDataset } from "../dataset/types";
+import { getEntry, isGate } from "../dataset/lookup";
+import type { Position, RoadDataset } from "../dataset/types";
 import { getDrivingCost, type DrivingCost } from "./costModel";
 import type { Edge } from "./shortestPaths";
-import { listSteps, type Step } from "./steps";
-import { listTickets } from "./tickets";
-import { createTicketToll, findStepToll, type Toll } from "./tolls";
+import { listDirectedSteps, type DirectedStep, type Step } from "./steps";
+import { listTickets, type Ticket } from "./tickets";
+import { createTicketToll, findStepToll, reverseSection, type Toll } from "./tolls";
 
 /** One step of a road that needs no ticket, or one whole ticket. */
 export interface RoadEdge extends Edge, DrivingCost {
@@ -19,14 +19,9 @@ export type Path = readonly RoadEdge[];
  * the exit, so a route can neither pass a gate without a ticket nor split a ticket at one.
  */
 export interface RoadGraph {
-  nodesByStop: ReadonlyMap<string, number>;
-  positionsByNode: readonly Position[];
-  edgesByNode: readonly (readonly RoadEdge[])[];
-}
-
-interface Position {
-  lat: number;
-  lon: number;
+  nodesByStop: Map<string, number>;
+  positionsByNode: Position[];
+  edgesByNode: RoadEdge[][];
 }
 
 const KM_PER_LATITUDE_DEGREE = 111;
@@ -58,37 +53,67 @@ export function listPathSteps(path: Path): Step[] {
   return path.flatMap((edge) => edge.steps);
 }
 
-export function buildGraph(dataset: RoadDataset): RoadGraph {
-  const nodesByStop = new Map<string, number>();
-  const positionsByNode: Position[] = [];
+function createNodes({ places, stops }: RoadDataset): RoadGraph {
+  const graph: RoadGraph = { nodesByStop: new Map(), positionsByNode: [], edgesByNode: [] };
+  function addNode(position: Position): void {
+    graph.positionsByNode.push(position);
+    graph.edgesByNode.push([]);
+  }
   function addStop(stopId: string, position: Position): void {
-    nodesByStop.set(stopId, positionsByNode.length);
-    positionsByNode.push(position);
-    if (isGate(stopId)) positionsByNode.push(position);
+    graph.nodesByStop.set(stopId, graph.positionsByNode.length);
+    addNode(position);
+    if (isGate(stopId)) addNode(position);
   }
-  for (const { id, lat, lon } of dataset.places) addStop(id, { lat, lon });
-  for (const [stopId, [lat = 0, lon = 0]] of Object.entries(dataset.stops)) {
-    addStop(stopId, { lat, lon });
-  }
+  for (const place of places) addStop(place.id, { lat: place.lat, lon: place.lon });
+  for (const stopId of Object.keys(stops)) addStop(stopId, getEntry(stops, stopId));
+  return graph;
+}
 
-  const edgesByNode = positionsByNode.map((): RoadEdge[] => []);
-  const graph = { nodesByStop, positionsByNode, edgesByNode };
-  function addEdge(from: number, to: number, steps: readonly Step[], toll?: Toll): void {
-    const { baseCost, throughPenalty } = getDrivingCost(steps);
-    edgesByNode[from]?.push({ from, to, baseCost, throughPenalty, steps, toll });
-  }
+function addEdge(graph: RoadGraph, edge: RoadEdge): void {
+  graph.edgesByNode[edge.from]?.push(edge);
+}
 
+function addStep(graph: RoadGraph, step: DirectedStep, toll: Toll | undefined): void {
+  const from = getExitNode(graph, step.fromStop);
+  const to = getNode(graph, step.toStop);
+  const steps = [step];
+  const { baseCost, throughPenalty } = getDrivingCost(steps);
+  addEdge(graph, { from, to, baseCost, throughPenalty, steps, toll });
+}
+
+/** Adds `ticket` in both directions. */
+function addTicket(graph: RoadGraph, { fromStop, toStop, steps }: Ticket, toll: Toll): void {
+  const { baseCost, throughPenalty } = getDrivingCost(steps);
+  addEdge(graph, {
+    from: getNode(graph, fromStop),
+    to: getExitNode(graph, toStop),
+    baseCost,
+    throughPenalty,
+    steps,
+    toll,
+  });
+  addEdge(graph, {
+    from: getNode(graph, toStop),
+    to: getExitNode(graph, fromStop),
+    baseCost,
+    throughPenalty,
+    steps: [...steps].reverse(),
+    toll: { ...toll, section: reverseSection(toll.section) },
+  });
+}
+
+export function buildGraph(dataset: RoadDataset): RoadGraph {
+  const graph = createNodes(dataset);
   const roads = Object.values(dataset.roads).flat();
-  for (const step of listSteps(roads.filter((road) => !road.tollSystem))) {
-    const toll = findStepToll(dataset, step);
-    addEdge(getExitNode(graph, step.fromStop), getNode(graph, step.toStop), [step], toll);
+  const tollRoads = roads.filter((road) => road.tollSystem);
+
+  for (const step of listDirectedSteps(roads.filter((road) => !road.tollSystem))) {
+    addStep(graph, step, findStepToll(dataset, step));
   }
   for (const [tollSystem, tariff] of Object.entries(dataset.tariffs)) {
-    const tollRoads = roads.filter((road) => road.tollSystem === tollSystem);
-    for (const ticket of listTickets(tariff, tollRoads)) {
-      const { fromStop, toStop, steps } = ticket;
-      const toll = createTicketToll(dataset, tariff, ticket);
-      addEdge(getNode(graph, fromStop), getExitNode(graph, toStop), steps, toll);
+    const systemRoads = tollRoads.filter((road) => road.tollSystem === tollSystem);
+    for (const ticket of listTickets(tariff, systemRoads)) {
+      addTicket(graph, ticket, createTicketToll(dataset, tariff, ticket));
     }
   }
   return graph;

@@ -1,16 +1,19 @@
 import type { Road, RoadLink } from "../dataset/types";
 
-/** One road link, driven in one direction. */
+/** A link together with its road. */
 export interface Step {
   road: Road;
   link: RoadLink;
+}
+
+export interface DirectedStep extends Step {
   fromStop: string;
   toStop: string;
 }
 
 /** Returns both directions of every link of `roads`. */
-export function listSteps(roads: readonly Road[]): Step[] {
-  const steps: Step[] = [];
+export function listDirectedSteps(roads: readonly Road[]): DirectedStep[] {
+  const steps: DirectedStep[] = [];
   for (const road of roads) {
     let previousStop = road.start;
     for (const link of road.links) {
@@ -25,7 +28,7 @@ export function listSteps(roads: readonly Road[]): Step[] {
 }
 
 /** True when `step` follows the order in which its road is written. */
-export function isForwardStep(step: Step): boolean {
+export function isForwardStep(step: DirectedStep): boolean {
   return step.toStop === step.link.to;
 }
 

@@ -2,7 +2,7 @@ import { isGate, parseTollPoint } from "../dataset/lookup";
 import type { Fare, Road, Tariff } from "../dataset/types";
 import { findFare } from "./fares";
 import { buildPathTree, tracePath } from "./shortestPaths";
-import { listSteps, type Step } from "./steps";
+import { listDirectedSteps, type Step } from "./steps";
 
 /** A drive from an entry gate to an exit gate of one toll system. */
 export interface Ticket {
@@ -14,9 +14,9 @@ export interface Ticket {
   steps: readonly Step[];
 }
 
-/** Returns a ticket for each ordered pair of gates on `roads` that `tariff` prices. */
+/** Returns one direction of each pair of gates on `roads` that `tariff` prices. */
 export function listTickets(tariff: Tariff, roads: readonly Road[]): Ticket[] {
-  const steps = listSteps(roads);
+  const steps = listDirectedSteps(roads);
   const stopIds = Array.from(new Set(steps.map((step) => step.fromStop)));
   const edgesByNode = stopIds.map((stopId, node) =>
     steps
@@ -28,12 +28,12 @@ export function listTickets(tariff: Tariff, roads: readonly Road[]): Ticket[] {
   );
 
   const tickets: Ticket[] = [];
-  for (const entry of gates) {
+  for (const [entryIndex, entry] of gates.entries()) {
     const tree = buildPathTree(edgesByNode, {
       source: entry.node,
       getCost: (edge) => edge.step.link.km,
     });
-    for (const exit of gates) {
+    for (const exit of gates.slice(entryIndex + 1)) {
       const fare = findFare(tariff, entry.name, exit.name);
       if (!fare || !tree[exit.node]) continue;
       tickets.push({

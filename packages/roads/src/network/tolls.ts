@@ -3,7 +3,7 @@ import type { TollSection } from "@yolluk/domain/route";
 import { getEntry, parseTollPoint } from "../dataset/lookup";
 import type { Bridge, Fare, Operator, RoadDataset, Tariff } from "../dataset/types";
 import { getHigherFare, sumFares } from "./fares";
-import { isForwardStep, type Step } from "./steps";
+import { isForwardStep, type DirectedStep } from "./steps";
 import type { Ticket } from "./tickets";
 
 /** A gantry as passed in one direction. A fare is `null` where that direction is not charged. */
@@ -33,6 +33,10 @@ export function createTicketToll(dataset: RoadDataset, tariff: Tariff, ticket: T
   };
 }
 
+export function reverseSection({ name, gates, pricesByClass }: TollSection): TollSection {
+  return { name, gates: [...gates].reverse(), pricesByClass };
+}
+
 /** Charges a run of gantries at the higher of its two directions' sums. */
 export function createGantryToll(gantries: readonly GantryPass[]): Toll {
   const [first, ...others] = gantries;
@@ -51,7 +55,7 @@ export function createGantryToll(gantries: readonly GantryPass[]): Toll {
 }
 
 /** Returns the bridge or gantry toll of a step that needs no ticket, if it has one. */
-export function findStepToll(dataset: RoadDataset, step: Step): Toll | undefined {
+export function findStepToll(dataset: RoadDataset, step: DirectedStep): Toll | undefined {
   const { bridge, gantries } = step.link;
   if (bridge) return createBridgeToll(getEntry(dataset.bridges, bridge));
   if (!gantries) return undefined;

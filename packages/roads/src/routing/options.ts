@@ -7,6 +7,7 @@ import { isOpenToClass } from "./crossings";
 import type { PathFinder, TollFilter } from "./pathFinder";
 import { listSections, sumSectionPrices } from "./sections";
 
+/** Options that coincide share one `Path` object. */
 export type PathsByOption = Readonly<Record<RouteOption, Path>>;
 
 /** `fastest` is suggested when it saves at least this much driving over `stateTolls`. */

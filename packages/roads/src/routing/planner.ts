@@ -3,6 +3,7 @@ import type { RouteLeg, RoutePlanner, RouteSet, TollClass } from "@yolluk/domain
 import type { RoadDataset } from "../dataset/types";
 import { buildGraph, listPathSteps, type Path } from "../network/graph";
 import { sumKm } from "../network/steps";
+import { reverseSection } from "../network/tolls";
 import type { PlaceRecord } from "../places/catalog";
 import { listStraitCrossings, selectCrossings } from "./crossings";
 import { UnknownPlaceError } from "./errors";
@@ -17,9 +18,7 @@ function reverseLeg(leg: RouteLeg): RouteLeg {
     fromCityId: leg.toCityId,
     toCityId: leg.fromCityId,
     via: [...leg.via].reverse(),
-    tollSections: leg.tollSections
-      .map((section) => ({ ...section, gates: [...section.gates].reverse() }))
-      .reverse(),
+    tollSections: leg.tollSections.map(reverseSection).reverse(),
   };
 }
 
@@ -49,23 +48,26 @@ export function createPlanner(dataset: RoadDataset): RoutePlanner {
     const findPath = createPathFinder(graph, from.id, to.id, tollClass);
     const paths = findOptionPaths(findPath, tollClass, crossings);
 
-    function createLeg(path: Path, otherPath: Path): RouteLeg {
+    function createLeg(path: Path): RouteLeg {
+      const otherPath = [paths.stateTolls, paths.noTolls, paths.fastest].find(
+        (other) => other !== path,
+      );
       const roundedKm = Math.round(sumKm(listPathSteps(path)));
       return {
         fromCityId: from.id,
         toCityId: to.id,
         distanceKm: Math.max(1, roundedKm),
         sharesCentre: roundedKm === 0,
-        via: describeVia(path, otherPath),
+        via: describeVia(path, otherPath ?? path),
         tollSections: listSections(path),
       };
     }
 
     return {
       suggested: chooseSuggestedOption(paths),
-      fastest: createLeg(paths.fastest, paths.stateTolls),
-      stateTolls: createLeg(paths.stateTolls, paths.noTolls),
-      noTolls: createLeg(paths.noTolls, paths.stateTolls),
+      fastest: createLeg(paths.fastest),
+      stateTolls: createLeg(paths.stateTolls),
+      noTolls: createLeg(paths.noTolls),
     };
   }
 

@@ -5,7 +5,7 @@ import type { Path } from "../network/graph";
 import { createGantryToll, type Toll } from "../network/tolls";
 
 /** Returns the tolls of `path` in travel order, with consecutive gantries merged into one run. */
-export function listTolls(path: Path): Toll[] {
+function listTolls(path: Path): Toll[] {
   const tolls: Toll[] = [];
   for (const { toll } of path) {
     if (!toll) continue;
