@@ -38,6 +38,13 @@ for (const [theme, colorScheme] of [
   });
 }
 
+test("the overflow check reports text that cannot wrap", async ({ app, page }) => {
+  await app.launchApp(TOUR_DATA);
+  await app.expectVisible("home-screen");
+  await page.addStyleTag({ content: "div { white-space: nowrap !important }" });
+  expect(await findOverflowingText(page)).toContain(`"${TOUR_DATA.vehicles[0].name}" overflows`);
+});
+
 for (const language of ["tr", "en"]) {
   test(`no text overflows at 320 points in ${language}`, async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 568 });

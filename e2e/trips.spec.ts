@@ -87,7 +87,7 @@ test.describe("a commute from Kadıköy to Gebze", () => {
     await app.expectText("result-distance", "110 km");
     await app.expectText("result-litres", "8,03 L");
     await app.expectText("result-fuel", "476,42 TL");
-    await app.expectText("result-working", "574,42 TL a day × 22 days · 473,4 kg CO₂ a month");
+    await app.expectText("result-working", "574,42 TL a day × 22 days 473,4 kg CO₂ a month");
     await app.expectText("result-monthly", "12.637,24 TL");
   });
 

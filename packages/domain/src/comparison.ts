@@ -2,7 +2,7 @@ import { divideHalfUp, toHundredths } from "./arithmetic";
 import { calculateCost, getPrimaryCost, type TripCost } from "./cost";
 import { NUMBER_RULES } from "./numberRules";
 import type { RouteOption, RouteSet, TollClass } from "./route";
-import { createRouteSnapshot } from "./routeOptions";
+import { createRouteSnapshot, type RouteSnapshot } from "./routeOptions";
 import type { DefaultPrices } from "./settings";
 import type { RouteOverrides, TripOptions } from "./trip";
 import type { FuelType, VehicleSnapshot } from "./vehicle";
@@ -18,6 +18,7 @@ export interface ComparedTrip {
 
 export interface PricedSide {
   vehicle: VehicleSnapshot;
+  route: RouteSnapshot;
   /** The overrides that apply to this side. */
   overrides: RouteOverrides;
   cost: TripCost;
@@ -60,7 +61,7 @@ export function priceSide(
   if (vehicle.tollClass !== trip.overrideTollClass) delete overrides.tollKurus;
   const route = createRouteSnapshot(routes, trip.routeOption, vehicle.tollClass);
   const cost = calculateCost({ options: trip.options, vehicle, route, overrides });
-  return { vehicle, overrides, cost };
+  return { vehicle, route, overrides, cost };
 }
 
 /** Compares totals; for a commute, monthly totals. */

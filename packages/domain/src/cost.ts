@@ -74,6 +74,14 @@ export function calculateCost({ options, vehicle, route, overrides }: CostInput)
   return { ...cost, monthly };
 }
 
+/** True when the cost rests on the 1 km minimum of two places with one centre. */
+export function needsTypedDistance({
+  route,
+  overrides,
+}: Pick<CostInput, "route" | "overrides">): boolean {
+  return route.sharesCentre && overrides.distanceKm === undefined;
+}
+
 /** The figures that lead a screen: the month for a commute, otherwise the trip. */
 export function getPrimaryCost(cost: TripCost): CostBreakdown {
   return cost.monthly ?? cost;

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { createNumberSchema, NUMBER_RULES } from "./numberRules";
-import { fuelPriceSchema } from "./vehicle";
+import { FUEL_TYPES, fuelPriceSchema, type FuelPrice, type FuelType } from "./vehicle";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
@@ -16,20 +16,17 @@ export const settingsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
   language: z.enum(LANGUAGES),
   defaultDays: createNumberSchema(NUMBER_RULES.daysPerMonth),
-  defaultPrices: z.object({
-    petrol: fuelPriceSchema,
-    diesel: fuelPriceSchema,
-    lpg: fuelPriceSchema,
-  }),
+  /** Only the prices that the user changed; the others follow `BUNDLED_PRICES`. */
+  defaultPrices: z.record(z.enum(FUEL_TYPES), fuelPriceSchema),
   activeVehicleId: z.string().nullable(),
   /** Null until the user has been asked. */
   trackingConsent: trackingConsentSchema.nullable(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
-export type DefaultPrices = Settings["defaultPrices"];
+export type DefaultPrices = Record<FuelType, FuelPrice>;
 
 /** İstanbul pump prices: petrol and diesel from Opet, LPG from Petrol Ofisi. */
-const BUNDLED_PRICES: DefaultPrices = {
+export const BUNDLED_PRICES: DefaultPrices = {
   petrol: { fuelPriceKurus: 74_37, fuelPriceDate: "2026-11-08" },
   diesel: { fuelPriceKurus: 94_97, fuelPriceDate: "2026-11-08" },
   lpg: { fuelPriceKurus: 50_70, fuelPriceDate: "2026-11-08" },
@@ -40,7 +37,7 @@ export function createDefaultSettings(deviceLanguageCode: string | null): Settin
     theme: "system",
     language: deviceLanguageCode === "tr" ? "tr" : "en",
     defaultDays: 22,
-    defaultPrices: BUNDLED_PRICES,
+    defaultPrices: {},
     activeVehicleId: null,
     trackingConsent: null,
   };

@@ -20,6 +20,7 @@ interface DialogProps {
   /** Replaces "Cancel". */
   closeLabel?: string;
   onClose: () => void;
+  onShow?: () => void;
   /** Form fields. With them, a tap outside hides the keyboard and keeps the typed text. */
   children?: ReactNode;
 }
@@ -31,6 +32,7 @@ export function Dialog({
   actions,
   closeLabel,
   onClose,
+  onShow,
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
@@ -39,7 +41,7 @@ export function Dialog({
   const hasFields = Boolean(children);
 
   return (
-    <Overlay label={title} onRequestClose={onClose}>
+    <Overlay label={title} onRequestClose={onClose} onShow={onShow}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, hasFields && styles.alignTop]}>
         <Pressable
           aria-hidden

@@ -1,12 +1,14 @@
 import { RADII, SPACING, type TextVariant } from "@yolluk/tokens";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { defineStyles } from "@/theme/defineStyles";
 
 import { Icon } from "./Icon";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
+
+const MIN_TITLE_WIDTH = 110;
 
 interface RowContentProps {
   title: string;
@@ -22,11 +24,12 @@ interface RowContentProps {
 export function RowContent(props: RowContentProps): ReactNode {
   const { title, titleVariant, subtitle, value, valueTestID, leading, trailing } = props;
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <ThemedText variant={titleVariant}>{title}</ThemedText>
           {subtitle ? (
             <ThemedText variant="footnote" color="textSecondary">
@@ -99,7 +102,7 @@ const useStyles = defineStyles((palette) => ({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
   radioRow: { minHeight: 58, paddingHorizontal: SPACING.md, borderRadius: RADII.control },
   selected: { backgroundColor: palette.primaryTint },

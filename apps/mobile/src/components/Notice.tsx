@@ -1,6 +1,6 @@
 import { RADII, SPACING, type ColorRole } from "@yolluk/tokens";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { defineStyles } from "@/theme/defineStyles";
 import { usePalette } from "@/theme/themeContext";
@@ -9,6 +9,8 @@ import { Icon, type IconName } from "./Icon";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./useAnnouncement";
+
+const MIN_MESSAGE_WIDTH = 180;
 
 const TONES = {
   info: { color: "primary", background: "primaryTint", icon: "information-circle" },
@@ -28,6 +30,7 @@ interface NoticeProps {
 export function Notice({ testID, tone, message, isAnnounced, action }: NoticeProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const { color, background, icon } = TONES[tone];
   const isAlert = isAnnounced || tone === "error";
   useAnnouncement(isAlert ? message : undefined);
@@ -40,7 +43,11 @@ export function Notice({ testID, tone, message, isAnnounced, action }: NoticePro
     >
       <Icon name={icon} size={18} color={color} />
       <View style={styles.body}>
-        <ThemedText variant="footnote" color={color} style={styles.message}>
+        <ThemedText
+          variant="footnote"
+          color={color}
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
           {message}
         </ThemedText>
         {action && (
@@ -71,6 +78,6 @@ const useStyles = defineStyles(() => ({
     justifyContent: "flex-end",
     columnGap: SPACING.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   action: { flexShrink: 1 },
 }));

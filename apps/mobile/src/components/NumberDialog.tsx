@@ -1,11 +1,15 @@
 import { parseNumber, type NumberRule } from "@yolluk/domain";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, type TextInput } from "react-native";
 
 import { describeNumberError } from "@/i18n/numberErrors";
 
 import { Dialog } from "./Dialog";
 import { TextField } from "./TextField";
+
+/** An Android modal window cannot take the keyboard until shortly after it is shown. */
+const FOCUS_DELAY_MS = 100;
 
 export interface NumberField<Name extends string> {
   name: Name;
@@ -36,6 +40,9 @@ export function NumberDialog<Name extends string>({
   const { t } = useTranslation();
   const [editedTexts, setEditedTexts] = useState<Partial<Record<Name, string>>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const firstInput = useRef<TextInput>(null);
+  // On iOS, autoFocus ignores selectTextOnFocus, so typing would append to the old number.
+  const canAutoFocus = Platform.OS === "web";
 
   const values: Partial<Record<Name, number>> = {};
   const errors: Partial<Record<Name, string>> = {};
@@ -44,6 +51,10 @@ export function NumberDialog<Name extends string>({
     if (result.ok) values[name] = result.value;
     else if (!isOptional || result.error !== "empty")
       errors[name] = describeNumberError(t, result.error, rule);
+  }
+
+  function focusFirstInput(): void {
+    if (!canAutoFocus) setTimeout(() => firstInput.current?.focus(), FOCUS_DELAY_MS);
   }
 
   function submitFields(): void {
@@ -59,7 +70,7 @@ export function NumberDialog<Name extends string>({
     onPress: submitFields,
   };
   return (
-    <Dialog {...dialog} actions={[saveAction]}>
+    <Dialog {...dialog} actions={[saveAction]} onShow={focusFirstInput}>
       {fields.map(({ name, label, rule, initialText, unit, placeholder }, index) => (
         <TextField
           key={name}
@@ -68,7 +79,8 @@ export function NumberDialog<Name extends string>({
           unit={unit}
           placeholder={placeholder}
           inputMode={rule.isInteger ? "numeric" : "decimal"}
-          autoFocus={index === 0}
+          ref={index === 0 ? firstInput : undefined}
+          autoFocus={index === 0 && canAutoFocus}
           selectTextOnFocus
           value={editedTexts[name] ?? initialText}
           error={isSubmitted ? errors[name] : undefined}

@@ -9,11 +9,12 @@ interface OverlayProps {
   label: string;
   /** Called for Android's Back button and for Escape. */
   onRequestClose: () => void;
+  onShow?: () => void;
   children: ReactNode;
 }
 
 /** The native modal window under a dialog or sheet. It is open while mounted. */
-export function Overlay({ label, onRequestClose, children }: OverlayProps): ReactNode {
+export function Overlay({ label, onRequestClose, onShow, children }: OverlayProps): ReactNode {
   return (
     <Modal
       transparent
@@ -22,6 +23,7 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps): Reac
       animationType={useIsMotionReduced() ? "none" : "fade"}
       aria-label={label}
       onRequestClose={onRequestClose}
+      onShow={onShow}
     >
       {children}
       <DoubleTapBlocker />

@@ -7,5 +7,5 @@ import { usePalette } from "@/theme/themeContext";
 
 export function Spinner({ color = "primary" }: { color?: ColorRole }): ReactNode {
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t("common.loading")} color={usePalette()[color]} />;
+  return <ActivityIndicator accessibilityLabel={t("common.loading")} color={usePalette()[color]} />;
 }

@@ -1,5 +1,6 @@
 import { FONT_FAMILIES, MIN_TARGET_SIZE, TEXT_VARIANTS } from "@yolluk/tokens";
 import type { ReactNode, Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { defineStyles } from "@/theme/defineStyles";
@@ -15,6 +16,7 @@ export interface ThemedTextInputProps extends TextInputProps {
 export function ThemedTextInput({ label, style, ...props }: ThemedTextInputProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const { t } = useTranslation();
   return (
     <TextInput
       aria-label={label}
@@ -24,8 +26,9 @@ export function ThemedTextInput({ label, style, ...props }: ThemedTextInputProps
       keyboardAppearance={useAppColorScheme()}
       maxFontSizeMultiplier={TEXT_VARIANTS.button.maxScale}
       placeholderTextColor={palette.textSecondary}
-      // On iOS this also adds a Done button to keypads that have no return key.
       returnKeyType="done"
+      // iOS adds this button to keypads that have no return key.
+      inputAccessoryViewButtonLabel={t("common.dismiss")}
       {...props}
       style={[styles.input, style]}
     />

@@ -24,7 +24,7 @@ export function showToast(toast: Toast): void {
   useToast.setState({ toast });
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToast.setState({ toast: null });
 }
 

@@ -20,5 +20,5 @@ export { SwitchRow } from "./SwitchRow";
 export { TextField, type TextFieldProps } from "./TextField";
 export { ThemedText } from "./ThemedText";
 export { ThemedTextInput } from "./ThemedTextInput";
-export { showToast, ToastHost } from "./Toast";
+export { hideToast, showToast, ToastHost } from "./Toast";
 export { Touchable } from "./Touchable";

@@ -11,6 +11,7 @@ import {
   type RouteOption,
   type RouteOverrides,
   type RouteSet,
+  type TripCost,
   type VehicleSnapshot,
 } from "@yolluk/domain";
 import { randomUUID } from "expo-crypto";
@@ -27,8 +28,8 @@ export interface CurrentResult {
   routes: RouteSet;
   /** Typed figures belong to the route they were typed for. */
   overridesByOption: Partial<Record<RouteOption, RouteOverrides>>;
-  /** The entry that this result recalculates. */
-  original?: Calculation;
+  /** The entry that this result recalculates, and the new cost before any later edit. */
+  recalculation?: { original: Calculation; cost: TripCost };
   /** True when the free history is full of favourites. */
   isUnsaved: boolean;
 }
@@ -45,15 +46,16 @@ function updateResult(id: string, changes: Partial<CurrentResult>): void {
   if (result) useCurrentResult.setState({ result: { ...result, ...changes } });
 }
 
-async function saveResult({ calculation, original }: CurrentResult): Promise<void> {
+async function saveResult({ calculation, recalculation }: CurrentResult): Promise<void> {
   const getLatest = (): Calculation => findResult(calculation.id)?.calculation ?? calculation;
-  const outcome = await saveToHistory(getLatest, original?.id);
+  const outcome = await saveToHistory(getLatest, recalculation?.original.id);
   if (outcome === "limitReached") updateResult(calculation.id, { isUnsaved: true });
 }
 
 function publishResult(calculation: Calculation, routes: RouteSet, original?: Calculation): void {
   const overridesByOption = { [calculation.route.option]: calculation.overrides };
-  const result = { calculation, routes, overridesByOption, original, isUnsaved: false };
+  const recalculation = original && { original, cost: calculation.cost };
+  const result = { calculation, routes, overridesByOption, recalculation, isUnsaved: false };
   useCurrentResult.setState({ result });
   void saveResult(result);
 }

@@ -61,6 +61,12 @@ export async function refreshEntitlement(): Promise<void> {
   useEntitlement.setState({ isPro: hasActiveEntitlement() });
 }
 
+/** True while a store that may have renewed the subscription has not answered. */
+export function isRenewalUnknown(): boolean {
+  const { entitlement } = useEntitlement.getState();
+  return Boolean(useServices.getState().billing) && isExpiryUnverified(entitlement, new Date());
+}
+
 /** The check behind every limit. It asks the store before treating an expiry as a lapse. */
 export async function verifyPro(): Promise<boolean> {
   if (isExpiryUnverified(useEntitlement.getState().entitlement, new Date())) {

@@ -1,4 +1,11 @@
-import { createDefaultSettings, settingsSchema } from "@yolluk/domain";
+import {
+  BUNDLED_PRICES,
+  createDefaultSettings,
+  settingsSchema,
+  type DefaultPrices,
+  type FuelPrice,
+  type FuelType,
+} from "@yolluk/domain";
 import { getLocales } from "expo-localization";
 
 import { createFieldStore } from "./storage/fieldStore";
@@ -13,3 +20,11 @@ export const {
   settingsSchema.partial().strict(),
   createDefaultSettings(getLocales()[0].languageCode),
 );
+
+export function useDefaultPrices(): DefaultPrices {
+  return { ...BUNDLED_PRICES, ...useSettings((settings) => settings.defaultPrices) };
+}
+
+export function setDefaultPrice(fuelType: FuelType, price: FuelPrice): void {
+  updateSettings({ defaultPrices: { ...useSettings.getState().defaultPrices, [fuelType]: price } });
+}

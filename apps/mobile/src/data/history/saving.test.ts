@@ -6,6 +6,7 @@ import {
   listAllEntries,
   listStoredEntryIds,
   loadDevice,
+  rejectRequest,
   restartApp,
 } from "@test/appData";
 import { device } from "@test/deviceStorage";
@@ -100,6 +101,12 @@ describe("after a lapse", () => {
     await loadDevice(lapsedData, {
       billing: buildBilling({ getEntitlement: async () => RENEWED }),
     });
+    await saveEntry();
+    expect(await listStoredEntryIds()).toHaveLength(501);
+  });
+
+  it("evicts nothing while the store cannot confirm the lapse", async () => {
+    await loadDevice(lapsedData, { billing: buildBilling({ getEntitlement: rejectRequest }) });
     await saveEntry();
     expect(await listStoredEntryIds()).toHaveLength(501);
   });

@@ -1,7 +1,7 @@
 // Saving under the free tier's history limit.
 import { FREE_LIMITS, type Calculation } from "@yolluk/domain";
 
-import { hasActiveEntitlement, verifyPro } from "../entitlement";
+import { hasActiveEntitlement, isRenewalUnknown, verifyPro } from "../entitlement";
 import { deleteEntry, insertEntry, loadPagesUntil } from "./entries";
 import { allocateSequence, getPages, type HistoryEntry, type HistoryPage } from "./pages";
 
@@ -40,7 +40,8 @@ async function loadPagesForLimit(protectedId: string | undefined): Promise<boole
 
 /**
  * Appends an entry. On the free tier at the limit or above, exactly one older entry is evicted,
- * and only after the new one is stored. If older pages cannot be read, nothing is evicted.
+ * and only after the new one is stored. Eviction cannot be undone, so it is skipped if older pages
+ * cannot be read or the store cannot confirm a lapse.
  *
  * @param getCalculation Called at insertion, so that edits made in the meantime are included.
  * @param protectedId An entry that must not be evicted.
@@ -58,7 +59,8 @@ export async function saveToHistory(
   const entry = { ...getCalculation(), sequence: allocateSequence() };
   const isStored = await insertEntry(entry);
 
-  if (isLimited && isStored && !(await verifyPro()) && countLoadedEntries() > ENTRY_LIMIT) {
+  const canEvict = isLimited && isStored && !(await verifyPro()) && !isRenewalUnknown();
+  if (canEvict && countLoadedEntries() > ENTRY_LIMIT) {
     const evictedEntry = findEvictableEntry(protectedId);
     if (evictedEntry && evictedEntry.sequence < entry.sequence) await deleteEntry(evictedEntry);
   }

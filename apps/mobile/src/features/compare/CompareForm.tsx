@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Notice, RadioRow, Screen, ScreenBody, ScreenHeader, Section } from "@/components";
-import { useSettings } from "@/data/settings";
+import { useDefaultPrices } from "@/data/settings";
 import { useDraftOptions } from "@/data/tripDraft";
 import { findPlacePair } from "@/features/places/placePair";
 import { PlacesCard } from "@/features/places/PlacesCard";
@@ -49,7 +49,7 @@ export function CompareForm({ source, initialProfile, profiles }: CompareFormPro
   const { t, i18n } = useTranslation();
   const runAction = useScreenAction();
   const hasTwoColumns = useLayoutWidth() >= MIN_TWO_COLUMN_WIDTH;
-  const defaultPrices = useSettings((settings) => settings.defaultPrices);
+  const defaultPrices = useDefaultPrices();
   const draftOptions = useDraftOptions();
   const { from, to } = useComparedPlaceIds(source);
 
@@ -135,11 +135,12 @@ export function CompareForm({ source, initialProfile, profiles }: CompareFormPro
         {comparison && comparison.routeOptions.length > 1 && (
           <Section title={t("result.route")}>
             <Card content="options" role="radiogroup" aria-label={t("result.route")}>
-              {comparison.routeOptions.map((option) => (
+              {comparison.routeOptions.map(({ option, via }) => (
                 <RadioRow
                   key={option}
                   testID={`compare-route-${option}`}
                   title={t(`routeOption.${option}`)}
+                  subtitle={via.join(", ")}
                   isSelected={option === comparison.routeOption}
                   onPress={() => setChosenOption(option)}
                 />

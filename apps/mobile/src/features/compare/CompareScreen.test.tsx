@@ -1,4 +1,4 @@
-import { createDefaultSettings, reviseCalculation } from "@yolluk/domain";
+import { reviseCalculation } from "@yolluk/domain";
 import { buildCalculation, buildVehicle } from "@yolluk/domain/test-support";
 import { createFixturePlanner } from "@yolluk/roads/fixture";
 
@@ -23,7 +23,7 @@ describe("with one petrol car", () => {
       url: "/compare",
       vehicles: [car],
       trip: { ...TRIP, includeTolls: false },
-      settings: { defaultPrices: { ...createDefaultSettings("en").defaultPrices, lpg } },
+      settings: { defaultPrices: { lpg } },
       services: { routePlanner: createFixturePlanner() },
     }),
   );
@@ -48,6 +48,20 @@ describe("with one petrol car", () => {
     await typeText("compare-consumption-b", "0");
     expectText("compare-consumption-b-error", "between 1 and 40");
     expectAbsent("compare-difference");
+  });
+
+  it("keeps a typed consumption when the fuel changes", async () => {
+    await typeText("compare-consumption-b", "9");
+    await pressControl("compare-fuel-type-b");
+    await pressControl("fuel-row-diesel");
+    expect(screen.getByTestId("compare-consumption-b")).toHaveDisplayValue("9");
+  });
+
+  it("drops the LPG estimate when the fuel changes", async () => {
+    await pressControl("compare-lpg-b-action");
+    await pressControl("compare-fuel-type-b");
+    await pressControl("fuel-row-diesel");
+    expect(screen.getByTestId("compare-consumption-b")).toHaveDisplayValue("7");
   });
 
   it("requires the sides to differ", async () => {
@@ -82,11 +96,11 @@ describe("from a result whose vehicle was deleted", () => {
   });
 
   it("shares the typed distance", () => {
-    expectText("compare-distance-b", "100 km (typed)");
+    expectText("compare-distance-b", "100 km typed");
   });
 
   it("applies the typed toll to its own class only", () => {
-    expectText("compare-toll-a", "7,00 TL (typed)");
+    expectText("compare-toll-a", "7,00 TL typed");
     expect(screen.getByTestId("compare-toll-b")).not.toHaveTextContent(/typed/);
   });
 

@@ -1,8 +1,9 @@
+import { needsTypedDistance } from "@yolluk/domain";
 import { SPACING } from "@yolluk/tokens";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card, HeroCard, ThemedText } from "@/components";
+import { Card, HeroCard, Notice, ThemedText } from "@/components";
 import { describeTripType } from "@/features/trip/tripText";
 import { joinDetails } from "@/i18n/joinDetails";
 
@@ -27,6 +28,9 @@ export function ComparisonResult({ comparison }: { comparison: Comparison }): Re
           {describeDifference(t, comparison)}
         </ThemedText>
       </HeroCard>
+      {needsTypedDistance(comparison.a) && (
+        <Notice testID="compare-shared-centre" tone="warning" message={t("result.sharedCentre")} />
+      )}
       <Card content="blocks" style={{ gap: SPACING.sm }}>
         <ComparisonChart comparison={comparison} />
         <ComparisonTable comparison={comparison} />

@@ -8,10 +8,9 @@ import {
 import { SPACING } from "@yolluk/tokens";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { ThemedText } from "@/components";
-import { markIfTyped } from "@/features/trip/tripText";
 import { defineStyles } from "@/theme/defineStyles";
 
 import { SIDE_NAMES, type Comparison } from "./comparisonModel";
@@ -22,6 +21,7 @@ interface TableRow {
   name: string;
   label: string;
   formatValue: (side: PricedSide) => string;
+  isTyped?: (side: PricedSide) => boolean;
 }
 
 export function ComparisonTable({ comparison }: { comparison: Comparison }): ReactNode {
@@ -29,14 +29,15 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
   const { t } = useTranslation();
   const { commute, includeTolls } = comparison.options;
 
+  const valuesStyle = [styles.values, { flexBasis: 226 * useWindowDimensions().fontScale }];
+
   const rows: TableRow[] = [
     ...COST_PARTS.map(({ name, field, labelKey }): TableRow => ({
       name,
       label: t(name === "toll" && !includeTolls ? "result.tollsNotIncluded" : labelKey),
-      formatValue: ({ cost, overrides }) => {
-        const override = name === "toll" && includeTolls ? overrides.tollKurus : undefined;
-        return markIfTyped(t, formatMoney(getPrimaryCost(cost)[field]), override);
-      },
+      formatValue: ({ cost }) => formatMoney(getPrimaryCost(cost)[field]),
+      isTyped: ({ overrides }) =>
+        name === "toll" && includeTolls && overrides.tollKurus !== undefined,
     })),
     {
       name: "co2",
@@ -46,8 +47,8 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
     {
       name: "distance",
       label: t(commute ? "cost.dailyDistance" : "cost.distance"),
-      formatValue: ({ cost, overrides }) =>
-        markIfTyped(t, formatDistance(cost.distanceKm), overrides.distanceKm),
+      formatValue: ({ cost }) => formatDistance(cost.distanceKm),
+      isTyped: ({ overrides }) => overrides.distanceKm !== undefined,
     },
   ];
 
@@ -55,7 +56,7 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
     <View>
       <View aria-hidden style={styles.row}>
         <View style={styles.label} />
-        <View style={styles.values}>
+        <View style={valuesStyle}>
           {SIDE_NAMES.map((side) => (
             <View key={side} style={styles.heading}>
               <SideBadge side={side} />
@@ -63,21 +64,29 @@ export function ComparisonTable({ comparison }: { comparison: Comparison }): Rea
           ))}
         </View>
       </View>
-      {rows.map(({ name, label, formatValue }) => (
+      {rows.map(({ name, label, formatValue, isTyped }) => (
         <View key={name} accessible style={[styles.row, styles.ruled]}>
           <ThemedText variant="footnote" color="textSecondary" style={styles.label}>
             {label}
           </ThemedText>
-          <View style={styles.values}>
+          <View style={valuesStyle}>
             {SIDE_NAMES.map((side) => (
               <ThemedText
                 key={side}
                 testID={`compare-${name}-${side}`}
                 variant={name === "total" ? "emphasis" : "regular"}
                 align="right"
+                maxFontSizeMultiplier={1.4}
                 style={styles.value}
               >
                 {formatValue(comparison[side])}
+                {isTyped?.(comparison[side]) && (
+                  <ThemedText
+                    isInline
+                    variant="footnote"
+                    color="textSecondary"
+                  >{`\n${t("overrides.typed")}`}</ThemedText>
+                )}
               </ThemedText>
             ))}
           </View>
@@ -97,7 +106,7 @@ const useStyles = defineStyles((palette) => ({
   },
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },
   label: { flexGrow: 1, flexBasis: 70 },
-  values: { flexGrow: 1, flexBasis: 226, flexDirection: "row" },
+  values: { flexGrow: 1, flexShrink: 1, flexDirection: "row" },
   value: { flex: 1 },
   heading: { flex: 1, alignItems: "flex-end" },
 }));

@@ -13,7 +13,7 @@ export function SideBadge({ side }: { side: SideName }): ReactNode {
   const backgroundColor = usePalette()[SIDE_COLORS[side]];
   return (
     <View style={{ minWidth: SPACING.xl, padding: 2, borderRadius: RADII.pill, backgroundColor }}>
-      <ThemedText variant="overline" color="onPrimary" align="center">
+      <ThemedText variant="overline" color="onPrimary" align="center" maxFontSizeMultiplier={1.2}>
         {side.toUpperCase()}
       </ThemedText>
     </View>

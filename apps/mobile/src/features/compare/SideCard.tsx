@@ -5,12 +5,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Card, Divider, Icon, ListRow, ListSheet, RadioRow, TextField } from "@/components";
-import { useSettings } from "@/data/settings";
+import { useDefaultPrices } from "@/data/settings";
 import { VehicleSheet } from "@/features/vehicles/VehicleSheet";
 import { describeNumberError } from "@/i18n/numberErrors";
 import { defineStyles } from "@/theme/defineStyles";
 
 import {
+  changeSideFuel,
   createSideInput,
   type ResolvedSide,
   type SideInput,
@@ -34,7 +35,7 @@ function FuelSheet({
   onClose,
 }: Pick<SideCardProps, "input" | "onChange"> & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const defaultPrices = useSettings((settings) => settings.defaultPrices);
+  const defaultPrices = useDefaultPrices();
   return (
     <ListSheet
       testID="fuel-sheet"
@@ -50,7 +51,7 @@ function FuelSheet({
           )}
           isSelected={fuelType === input.fuelType}
           onPress={() => {
-            if (fuelType !== input.fuelType) onChange(createSideInput(input.profile, fuelType));
+            onChange(changeSideFuel(input, fuelType));
             closeSheet();
           }}
         />
@@ -89,7 +90,7 @@ export function SideCard({ side, input, resolved, profiles, onChange }: SideCard
       />
       <TextField
         testID={`compare-consumption-${side}`}
-        label="L/100 km"
+        label={`${t("vehicleForm.consumption")} (L/100\u00a0km)`}
         aria-label={`${side.toUpperCase()}: ${t("vehicleForm.consumption")}, L/100 km`}
         inputMode="decimal"
         selectTextOnFocus

@@ -1,5 +1,6 @@
 import {
   applyFuelOverride,
+  estimateLpgConsumption,
   formatDecimal,
   NUMBER_RULES,
   parseNumber,
@@ -34,13 +35,20 @@ export interface ResolvedSide {
 export interface Comparison extends PlacePair, Record<SideName, PricedSide> {
   options: TripOptions;
   routeOption: RouteOption;
-  /** The options that differ for at least one side. */
-  routeOptions: RouteOption[];
+  /** The options that differ for at least one side, with the roads that both sides take. */
+  routeOptions: { option: RouteOption; via: readonly string[] }[];
   tariff: TariffSnapshot;
 }
 
 export function createSideInput(profile: VehicleSnapshot, fuelType = profile.fuelType): SideInput {
   return { profile, fuelType, consumptionText: formatDecimal(profile.consumptionL100) };
+}
+
+/** Keeps a typed consumption, but not the LPG estimate. */
+export function changeSideFuel(input: SideInput, fuelType: FuelType): SideInput {
+  const lpgEstimate = formatDecimal(estimateLpgConsumption(input.profile.consumptionL100));
+  const dropsEstimate = fuelType !== "lpg" && input.consumptionText === lpgEstimate;
+  return dropsEstimate ? createSideInput(input.profile, fuelType) : { ...input, fuelType };
 }
 
 /** B starts as another vehicle or, when there is none, as another fuel. */

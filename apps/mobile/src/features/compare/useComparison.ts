@@ -71,7 +71,10 @@ export function useComparison({
     ...places,
     options,
     routeOption,
-    routeOptions: listDistinctOptions(routeSets),
+    routeOptions: listDistinctOptions(routeSets).map((option) => ({
+      option,
+      via: routesA[option].via.filter((road) => routesB[option].via.includes(road)),
+    })),
     tariff: createTariffSnapshot(getRoutePlanner().meta),
     a: priceSide(trip, a, routesA),
     b: priceSide(trip, b, routesB),

@@ -59,6 +59,18 @@ describe("a saved result", () => {
     expectText("result-change", "270,00 TL more");
   });
 
+  it("stops showing the change once another route is chosen", async () => {
+    await renderEntry({ fuelPriceKurus: 50_00 });
+    await pressControl("result-recalculate");
+    await pressControl("result-route-noTolls");
+    expectAbsent("result-change");
+  });
+
+  it("warns that a shared centre counts as 1 km", async () => {
+    await renderEntry({}, { route: { ...entry.route, sharesCentre: true } });
+    expectVisible("result-shared-centre");
+  });
+
   it("says when Recalculate changes nothing", async () => {
     await renderEntry();
     await pressControl("result-recalculate");

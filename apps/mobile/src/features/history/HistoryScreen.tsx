@@ -1,9 +1,9 @@
 import { SPACING } from "@yolluk/tokens";
-import { useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Screen, ScreenHeader, SegmentedPicker } from "@/components";
+import { hideToast, Screen, ScreenHeader, SegmentedPicker } from "@/components";
 import { HISTORY_FILTERS, type HistoryFilter } from "@/data/history/listing";
 
 import { HistoryList } from "./HistoryList";
@@ -11,6 +11,9 @@ import { HistoryList } from "./HistoryList";
 export function HistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<HistoryFilter>("all");
+  // The Undo toast would cover Calculate on Home.
+  useEffect(() => hideToast, []);
+
   return (
     <Screen testID="history-screen">
       <ScreenHeader testID="history" title={t("history.title")} />

@@ -9,6 +9,7 @@ import {
   RadioRow,
   Screen,
   ScreenBody,
+  ScreenFooter,
   ScreenHeader,
   showToast,
   Spinner,
@@ -112,9 +113,6 @@ export function PaywallScreen(): ReactNode {
         <ScreenBody>
           <ProBenefits />
           <PurchaseForm operations={operations} />
-          {operations.outcome && (
-            <OutcomeNotice testID="paywall-outcome" outcome={operations.outcome} />
-          )}
           <Button
             testID="paywall-restore"
             variant="plain"
@@ -127,6 +125,11 @@ export function PaywallScreen(): ReactNode {
             {t("pro.renewal")}
           </ThemedText>
         </ScreenBody>
+      )}
+      {!isPro && operations.outcome && (
+        <ScreenFooter>
+          <OutcomeNotice testID="paywall-outcome" outcome={operations.outcome} />
+        </ScreenFooter>
       )}
     </Screen>
   );

@@ -1,4 +1,10 @@
-import { calculateDifference, formatMoney, getPrimaryCost, type TripCost } from "@yolluk/domain";
+import {
+  calculateDifference,
+  formatMoney,
+  getPrimaryCost,
+  needsTypedDistance,
+  type TripCost,
+} from "@yolluk/domain";
 import { router } from "expo-router";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
@@ -25,22 +31,23 @@ interface ResultNoticesProps {
 export function ResultNotices({ result, onEnterDistance }: ResultNoticesProps): ReactNode {
   const { t } = useTranslation();
   const runAction = useScreenAction();
-  const { route, overrides, cost } = result.calculation;
+  const { calculation, recalculation } = result;
+
   return (
     <>
-      {route.sharesCentre && overrides.distanceKm === undefined && (
+      {needsTypedDistance(calculation) && (
         <Notice
           testID="result-shared-centre"
           tone="warning"
-          message={t("result.sharedCentre")}
+          message={`${t("result.sharedCentre")} ${t("result.sharedCentreAdvice")}`}
           action={{ label: t("result.enterDistance"), onPress: onEnterDistance }}
         />
       )}
-      {result.original && (
+      {recalculation?.cost.totalKurus === calculation.cost.totalKurus && (
         <Notice
           testID="result-change"
           tone="info"
-          message={describeChange(t, result.original.cost, cost)}
+          message={describeChange(t, recalculation.original.cost, recalculation.cost)}
         />
       )}
       {result.isUnsaved && (

@@ -133,3 +133,16 @@ describe("when the free history holds only favourites", () => {
     expectText("compare-total-a", "1.230,00 TL");
   });
 });
+
+describe("between places that share a centre", () => {
+  beforeEach(() => renderResult({ trip: { fromId: "aydin", toId: "aydin-efeler" }, services: {} }));
+
+  it("warns in the shared text", async () => {
+    expect(await captureSharedText("result-share")).toContain("share a centre");
+  });
+
+  it("warns in Compare", async () => {
+    await pressControl("result-compare");
+    expectVisible("compare-shared-centre");
+  });
+});

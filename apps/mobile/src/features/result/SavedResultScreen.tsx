@@ -2,6 +2,7 @@ import {
   calculatePerPersonKurus,
   formatFuelPrice,
   formatMoney,
+  needsTypedDistance,
   type Calculation,
 } from "@yolluk/domain";
 import { router } from "expo-router";
@@ -84,11 +85,19 @@ function SnapshotDetails({ calculation }: { calculation: Calculation }): ReactNo
 }
 
 export function SavedResultScreen(): ReactNode {
+  const { t } = useTranslation();
   return (
     <CalculationLoader id={useStringParam("id") ?? ""}>
       {(calculation) => (
         <ResultLayout calculation={calculation} isSaved>
           <TotalCard calculation={calculation} />
+          {needsTypedDistance(calculation) && (
+            <Notice
+              testID="result-shared-centre"
+              tone="warning"
+              message={t("result.sharedCentre")}
+            />
+          )}
           <RecalculateButton calculation={calculation} />
           <TripStats calculation={calculation} />
           <SnapshotDetails calculation={calculation} />

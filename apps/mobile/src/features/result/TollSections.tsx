@@ -7,7 +7,6 @@ import { View } from "react-native";
 
 import { Card, Icon, Notice, RowContent, Section, SectionNote } from "@/components";
 import { describeTariff, isTollOutdated } from "@/features/trip/tariffText";
-import { joinDetails } from "@/i18n/joinDetails";
 import { defineStyles } from "@/theme/defineStyles";
 
 interface TollLine {
@@ -25,8 +24,8 @@ function listTollLines(t: TFunction, { route, overrides }: Calculation): TollLin
       detail: gates.join(" – "),
     }));
   }
-  const detail = t("overrides.tariffToll", { amount: formatMoney(sumTolls(route.tolls)) });
-  return [{ name: t("overrides.typedToll"), oneWayKurus: overrides.tollKurus, detail }];
+
+  return [{ name: t("overrides.typedToll"), oneWayKurus: overrides.tollKurus, detail: "" }];
 }
 
 function TimelineMarker({ isFirst, isLast }: { isFirst: boolean; isLast: boolean }): ReactNode {
@@ -67,7 +66,7 @@ function TollLines({ calculation }: { calculation: Calculation }): ReactNode {
     <View key={index} testID={`result-section-${index}`} accessible>
       <RowContent
         title={name}
-        subtitle={joinDetails(detail, legCount === 2 && `${formatMoney(oneWayKurus)} × 2`)}
+        subtitle={legCount === 2 ? `${detail}\n${formatMoney(oneWayKurus)} × 2`.trim() : detail}
         value={formatMoney(oneWayKurus * legCount)}
         valueTestID={`result-section-${index}-price`}
         leading={<TimelineMarker isFirst={index === 0} isLast={index === lines.length - 1} />}
@@ -78,6 +77,7 @@ function TollLines({ calculation }: { calculation: Calculation }): ReactNode {
 
 export function TollSections({ calculation }: { calculation: Calculation }): ReactNode {
   const { t, i18n } = useTranslation();
+  const { route, overrides } = calculation;
   const isOutdated = isTollOutdated(calculation.tariff, calculation);
   const tariffText = describeTariff(i18n, calculation.tariff, isOutdated);
   return (
@@ -85,6 +85,11 @@ export function TollSections({ calculation }: { calculation: Calculation }): Rea
       <Card testID="result-sections">
         <TollLines calculation={calculation} />
       </Card>
+      {overrides.tollKurus !== undefined && (
+        <SectionNote
+          text={t("overrides.tariffToll", { amount: formatMoney(sumTolls(route.tolls)) })}
+        />
+      )}
       {isOutdated ? (
         <Notice testID="result-tariff" tone="warning" message={tariffText} />
       ) : (

@@ -105,5 +105,5 @@ const useStyles = defineStyles((palette) => ({
     gap: SPACING.sm,
   },
   legendLabel: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  trailingPart: { alignItems: "flex-end" },
+  trailingPart: { flexGrow: 1, alignItems: "flex-end" },
 }));

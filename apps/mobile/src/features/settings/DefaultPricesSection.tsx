@@ -3,13 +3,13 @@ import { Fragment, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Card, Divider, ListRow, Section, SectionNote } from "@/components";
-import { updateSettings, useSettings } from "@/data/settings";
+import { setDefaultPrice, useDefaultPrices } from "@/data/settings";
 import { FuelPriceDialog } from "@/features/vehicles/FuelPriceDialog";
 import { formatDate } from "@/i18n/dates";
 
 export function DefaultPricesSection(): ReactNode {
   const { t, i18n } = useTranslation();
-  const prices = useSettings((settings) => settings.defaultPrices);
+  const prices = useDefaultPrices();
   const [editedFuel, setEditedFuel] = useState<FuelType | null>(null);
   return (
     <Section title={t("settings.defaultPrices")}>
@@ -31,9 +31,7 @@ export function DefaultPricesSection(): ReactNode {
             message={t("settings.defaultPricesHint")}
             fuelType={editedFuel}
             priceKurus={prices[editedFuel].fuelPriceKurus}
-            onSave={(price) =>
-              updateSettings({ defaultPrices: { ...prices, [editedFuel]: price } })
-            }
+            onSave={(price) => setDefaultPrice(editedFuel, price)}
             onClose={() => setEditedFuel(null)}
           />
         )}

@@ -6,6 +6,7 @@ import {
   formatFuelPrice,
   formatLitres,
   formatMoney,
+  needsTypedDistance,
   type PricedSide,
   type TripOptions,
   type VehicleSnapshot,
@@ -29,11 +30,12 @@ export function formatVehicleLine(t: TFunction, label: string, vehicle: VehicleS
 export function listCostLines(
   t: TFunction,
   options: TripOptions,
-  { cost, overrides }: PricedSide,
+  { route, cost, overrides }: PricedSide,
 ): Paragraph {
   const toll = markIfTyped(t, formatMoney(cost.tollKurus), overrides.tollKurus);
   return [
     `${t("cost.distance")}: ${markIfTyped(t, formatDistance(cost.distanceKm), overrides.distanceKm)}`,
+    needsTypedDistance({ route, overrides }) && t("result.sharedCentre"),
     `${t("cost.fuel")}: ${formatMoney(cost.fuelKurus)} (${formatLitres(cost.litres)})`,
     options.includeTolls ? `${t("cost.tolls")}: ${toll}` : t("result.tollsNotIncluded"),
     `${t("cost.co2")}: ${formatCo2(cost.co2Kg)}`,

@@ -1,5 +1,6 @@
 import { Modal } from "react-native";
 
+import { useTripDraft } from "@/data/tripDraft";
 import { findVehicle } from "@/data/vehicles";
 import { getToday } from "@/i18n/dates";
 import {
@@ -56,6 +57,13 @@ it.each([
   await pressControl("home-calculate");
   expectText("home-days-error", message);
   expectAbsent("result-screen");
+});
+
+it("does not keep the valid prefix of a refused day count", async () => {
+  await renderApp({ ...READY, trip: { commute: true } });
+  await typeText("home-days", "3");
+  await typeText("home-days", "32");
+  expect(useTripDraft.getState().daysPerMonth).toBe(22);
 });
 
 it("ignores invalid days once commute is off", async () => {

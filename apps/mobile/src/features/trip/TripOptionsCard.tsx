@@ -48,7 +48,10 @@ function DaysField({ testID, options, daysInput, daysInputRef }: TripOptionsCard
         selectTextOnFocus
         value={daysInput.text}
         onChangeText={daysInput.setText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          daysInput.beginEditing();
+        }}
         onBlur={() => setIsFocused(false)}
         style={styles.daysInput}
       />

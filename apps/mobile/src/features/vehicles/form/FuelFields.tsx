@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Field, SegmentedPicker } from "@/components";
-import { useSettings } from "@/data/settings";
+import { useDefaultPrices } from "@/data/settings";
 import { formatDate, getToday } from "@/i18n/dates";
 
 import type { VehicleFormApi } from "./formSchema";
@@ -18,7 +18,7 @@ export function FuelFields({
   vehicle?: Vehicle;
 }): ReactNode {
   const { t, i18n } = useTranslation();
-  const defaultPrices = useSettings((settings) => settings.defaultPrices);
+  const defaultPrices = useDefaultPrices();
   const [fuelType, priceDate] = useWatch({
     control: form.control,
     name: ["fuelType", "fuelPriceDate"],

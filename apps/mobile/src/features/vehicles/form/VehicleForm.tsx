@@ -15,7 +15,7 @@ import {
   ScreenHeader,
   Section,
 } from "@/components";
-import { useSettings } from "@/data/settings";
+import { useDefaultPrices } from "@/data/settings";
 import { addVehicle, deleteVehicle, updateVehicle } from "@/data/vehicles";
 import { goBack } from "@/navigation/goBack";
 import { useScreenAction } from "@/navigation/useScreenAction";
@@ -32,7 +32,7 @@ import { TollClassField } from "./TollClassField";
 export function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   const { t } = useTranslation();
   const runAction = useScreenAction();
-  const defaultPrices = useSettings((settings) => settings.defaultPrices);
+  const defaultPrices = useDefaultPrices();
   const form: VehicleFormApi = useForm({
     defaultValues: createFormValues(vehicle, defaultPrices),
     resolver: zodResolver(createFormSchema(t)),
