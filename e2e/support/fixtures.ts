@@ -3,7 +3,7 @@ import { test as baseTest, expect } from "@playwright/test";
 import { AppDriver } from "./appDriver";
 import { serveExport } from "./server";
 
-export { buildCalculation, buildVehicle } from "@yolluk/domain/test-support";
+export { buildVehicle } from "@yolluk/domain/test-support";
 export * from "../../apps/mobile/test-support/storedTexts";
 export { expect };
 

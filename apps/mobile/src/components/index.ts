@@ -3,7 +3,7 @@ export { Card, Divider, HeroCard } from "./Card";
 export { Dialog } from "./Dialog";
 export { DoubleTapBlocker } from "./DoubleTapBlocker";
 export { Field } from "./Field";
-export { Icon, IconBadge, type IconName } from "./Icon";
+export { Icon, IconBadge } from "./Icon";
 export { IconButton } from "./IconButton";
 export { ListRow, RadioRow, RowContent } from "./ListRow";
 export { ListSheet } from "./ListSheet";
