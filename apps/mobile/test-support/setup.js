@@ -8,6 +8,8 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
+// jest-expo's mock of the native module lacks the Android function.
+jest.mock("expo-haptics");
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
   require("react-native-gesture-handler/src/components/ReanimatedSwipeable"),
