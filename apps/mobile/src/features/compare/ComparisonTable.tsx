@@ -107,6 +107,6 @@ const useStyles = defineStyles((palette) => ({
   ruled: { borderTopWidth: 1, borderTopColor: palette.line },
   label: { flexGrow: 1, flexBasis: 70 },
   values: { flexGrow: 1, flexShrink: 1, flexDirection: "row" },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
   heading: { flex: 1, alignItems: "flex-end" },
 }));

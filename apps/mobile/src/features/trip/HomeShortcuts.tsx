@@ -35,7 +35,7 @@ export function HomeShortcuts(): ReactNode {
         >
           <Card style={styles.tile}>
             <Icon name={icon} size={22} />
-            <ThemedText variant="footnote" align="center">
+            <ThemedText variant="footnote" align="center" style={styles.label}>
               {t(`${name}.title`)}
             </ThemedText>
           </Card>
@@ -47,6 +47,7 @@ export function HomeShortcuts(): ReactNode {
 
 const useStyles = defineStyles(() => ({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  label: { alignSelf: "stretch" },
   tile: {
     alignItems: "center",
     gap: SPACING.xs,
