@@ -14,6 +14,17 @@ export interface TollSection {
   pricesByClass: readonly number[];
 }
 
+/** @throws If the price is missing, because a missing price must never count as zero. */
+export function getClassPrice(pricesByClass: readonly number[], tollClass: TollClass): number {
+  const priceTL = pricesByClass[tollClass - 1];
+  if (priceTL === undefined) {
+    throw new Error(
+      `Cannot price tollClass ${tollClass}: [${pricesByClass.join()}] has no class ${tollClass} price`,
+    );
+  }
+  return priceTL;
+}
+
 /** A one-way route for one toll class. */
 export interface RouteLeg {
   fromCityId: string;

@@ -3,6 +3,7 @@ import { z } from "zod/v3";
 
 import { toHundredths } from "./arithmetic";
 import {
+  getClassPrice,
   ROUTE_OPTIONS,
   type RouteLeg,
   type RouteOption,
@@ -29,10 +30,7 @@ export const routeSnapshotSchema = z.object({
 export type RouteSnapshot = z.infer<typeof routeSnapshotSchema>;
 
 function createTollRow(section: TollSection, tollClass: TollClass): TollRow {
-  const priceTL = section.pricesByClass[tollClass - 1];
-  if (priceTL === undefined) {
-    throw new Error(`Toll section "${section.name}" has no price for tollClass ${tollClass}`);
-  }
+  const priceTL = getClassPrice(section.pricesByClass, tollClass);
   return [section.name, toHundredths(priceTL), ...section.gates];
 }
 

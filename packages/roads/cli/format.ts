@@ -1,6 +1,12 @@
-import { ROUTE_OPTIONS, type RouteLeg, type RouteSet, type TollClass } from "@yolluk/domain/route";
+import { formatMoney, toHundredths } from "@yolluk/domain";
+import {
+  getClassPrice,
+  ROUTE_OPTIONS,
+  type RouteLeg,
+  type RouteSet,
+  type TollClass,
+} from "@yolluk/domain/route";
 
-import { getClassPrice } from "../src/network/fares";
 import { sumSectionPrices } from "../src/routing/sections";
 import type { Trip } from "./trip";
 
@@ -25,7 +31,7 @@ function summarizeLeg(leg: RouteLeg, tollClass: TollClass): LegSummary {
 }
 
 function formatPrice(priceTL: number): string {
-  return `${priceTL.toLocaleString("tr-TR", { minimumFractionDigits: 2 })} TL`;
+  return formatMoney(toHundredths(priceTL));
 }
 
 function formatLeg(title: string, { km, tollTL, via, sections }: LegSummary): string {

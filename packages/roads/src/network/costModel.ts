@@ -1,8 +1,7 @@
 // Search costs, in minutes. They choose a route and never reach a figure that the app shows.
-import type { TollClass } from "@yolluk/domain/route";
+import { getClassPrice, type TollClass } from "@yolluk/domain/route";
 
 import type { RoadCategory } from "../dataset/types";
-import { getClassPrice } from "./fares";
 import { getMinutes, type Step } from "./steps";
 import type { Toll } from "./tolls";
 

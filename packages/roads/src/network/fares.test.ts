@@ -1,6 +1,7 @@
+import { getClassPrice } from "@yolluk/domain/route";
 import { describe, expect, it } from "vitest";
 
-import { findFare, getClassPrice } from "./fares";
+import { findFare } from "./fares";
 
 const tariff = {
   fares: {

@@ -1,12 +1,6 @@
-import { TOLL_CLASSES, type TollClass } from "@yolluk/domain/route";
+import { getClassPrice, TOLL_CLASSES, type TollClass } from "@yolluk/domain/route";
 
 import type { Fare, Tariff } from "../dataset/types";
-
-export function getClassPrice(fare: Fare, tollClass: TollClass): number {
-  const price = fare[tollClass - 1];
-  if (price === undefined) throw new Error(`Fare [${fare.join()}] has no class ${tollClass} price`);
-  return price;
-}
 
 export function sumClassPrices(fares: readonly Fare[], tollClass: TollClass): number {
   return fares.reduce((total, fare) => total + getClassPrice(fare, tollClass), 0);
