@@ -1,6 +1,6 @@
 import { PALETTES } from "@yolluk/tokens";
 
-import { expect, test } from "./support/fixtures";
+import { buildVehicles, expect, test, TRIP } from "./support/fixtures";
 import { findForeignColours, findOverflowingText } from "./support/pageChecks";
 import { inspectEveryScreen, TOUR_DATA } from "./support/screenTour";
 
@@ -58,6 +58,17 @@ test("Calculate is in view at launch on a small phone", async ({ app, page }) =>
   await app.launchApp(TOUR_DATA);
   await app.expectVisible("home-ad");
   await expect(app.findElement("home-calculate")).toBeInViewport({ ratio: 1 });
+});
+
+test("turning commute on brings the days field into view on a small phone", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.launchApp({ vehicles: buildVehicles(1), trip: TRIP });
+  await app.expectVisible("home-ad");
+  await app.tapControls("home-commute");
+  await expect(app.findElement("home-days")).toBeInViewport({ ratio: 1 });
 });
 
 test("a focused field and its error stay in view when the viewport shrinks", async ({

@@ -14,11 +14,21 @@ export interface FieldProps {
   error?: string;
   /** While true, the whole field is kept clear of the keyboard. */
   isFocused?: boolean;
+  /** Scrolls the field into view when it appears. */
+  isRevealedOnMount?: boolean;
   children: ReactNode;
 }
 
 /** A control with its label above, and its error or hint below. */
-export function Field({ testID, label, hint, error, isFocused, children }: FieldProps): ReactNode {
+export function Field({
+  testID,
+  label,
+  hint,
+  error,
+  isFocused,
+  isRevealedOnMount,
+  children,
+}: FieldProps): ReactNode {
   const container = useRef<View>(null);
   const registerField = useContext(FocusedFieldContext);
   useAnnouncement(error);
@@ -26,6 +36,12 @@ export function Field({ testID, label, hint, error, isFocused, children }: Field
   useEffect(() => {
     if (isFocused && container.current) return registerField?.(container.current);
   }, [isFocused, registerField]);
+
+  useEffect(() => {
+    if (!isRevealedOnMount || !container.current) return;
+    const unregisterField = registerField?.(container.current);
+    unregisterField?.();
+  }, [isRevealedOnMount, registerField]);
 
   return (
     <View ref={container} collapsable={false} style={{ gap: SPACING.xs }}>

@@ -26,7 +26,13 @@ interface TripOptionsCardProps {
   onChange: (changes: Partial<TripOptions>) => void;
 }
 
-function DaysField({ testID, options, daysInput, daysInputRef }: TripOptionsCardProps): ReactNode {
+function DaysField({
+  testID,
+  options,
+  daysInput,
+  daysInputRef,
+  isRevealedOnMount,
+}: TripOptionsCardProps & { isRevealedOnMount: boolean }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
@@ -59,7 +65,12 @@ function DaysField({ testID, options, daysInput, daysInputRef }: TripOptionsCard
   );
   return (
     <View style={styles.daysField}>
-      <Field testID={fieldTestID} error={daysInput.error} isFocused={isFocused}>
+      <Field
+        testID={fieldTestID}
+        error={daysInput.error}
+        isFocused={isFocused}
+        isRevealedOnMount={isRevealedOnMount}
+      >
         <RowContent title={t("trip.days")} trailing={stepper} />
       </Field>
     </View>
@@ -68,6 +79,8 @@ function DaysField({ testID, options, daysInput, daysInputRef }: TripOptionsCard
 
 export function TripOptionsCard(props: TripOptionsCardProps): ReactNode {
   const { testID, options, onChange } = props;
+  // A commute restored at launch must not scroll the screen.
+  const [hasToggledCommute, setHasToggledCommute] = useState(false);
   const styles = useStyles();
   const { t } = useTranslation();
   return (
@@ -95,12 +108,15 @@ export function TripOptionsCard(props: TripOptionsCardProps): ReactNode {
         testID={`${testID}-commute`}
         label={t("trip.commute")}
         isOn={options.commute}
-        onChange={(commute) => onChange({ commute })}
+        onChange={(commute) => {
+          setHasToggledCommute(true);
+          onChange({ commute });
+        }}
       />
       {options.commute && (
         <>
           <Divider />
-          <DaysField {...props} />
+          <DaysField {...props} isRevealedOnMount={hasToggledCommute} />
         </>
       )}
     </Card>
